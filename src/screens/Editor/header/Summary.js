@@ -1,0 +1,71 @@
+import { StyleSheet, View, useWindowDimensions } from "react-native";
+import { useIsShort } from "../../../components/AppFrame.js";
+import BeerGlass from "../../../components/BeerGlass.js";
+import { balancePosition } from "../../../domain/balance.js";
+import { useColourUnit } from "../../../hooks/useStores.js";
+import {
+  selectFigures,
+  selectPreview,
+} from "../../../stores/editorSelectors.js";
+import { sizes } from "../../../theme.js";
+import { useEditor } from "../session.js";
+import BalanceGauge from "./BalanceGauge.js";
+import SummaryCell from "./SummaryCell.js";
+import { summaryCells } from "./summaryCells.js";
+
+const PADDING = 10;
+const GAP = 3;
+const GLASS = { width: 32, height: 46 };
+const TARGETS = ["og", "ibu", "colour"];
+
+/** The fixed header. When height is short it folds to one line of figures. */
+export default function Summary() {
+  const preview = useEditor(selectPreview);
+  const saved = useEditor(selectFigures);
+  const sheetType = useEditor((state) => state.sheet?.type);
+  const isFolded = useIsShort();
+  const window = useWindowDimensions();
+  const { buGu, ...cells } = summaryCells(preview, saved, useColourUnit());
+
+  const free =
+    Math.min(window.width, sizes.widestColumn) - 2 * PADDING - 5 * GAP;
+  const layout = {
+    isFolded,
+    width: isFolded ? free / 6 : (free - GLASS.width) / 5,
+    showsChange: sheetType !== undefined,
+  };
+  // Another sheet may hold typed text, which opening a target would throw away.
+  const isLocked = sheetType !== undefined && sheetType !== "target";
+
+  return (
+    <View style={styles.summary}>
+      <View style={styles.cells}>
+        {Object.values(cells).map((cell) => (
+          <SummaryCell
+            key={cell.id}
+            {...cell}
+            {...layout}
+            isTarget={TARGETS.includes(cell.id)}
+            isLocked={isLocked}
+          />
+        ))}
+        {isFolded ? (
+          <SummaryCell {...buGu} {...layout} />
+        ) : (
+          <BeerGlass srm={preview.figures.srm} height={GLASS.height} />
+        )}
+      </View>
+      {!isFolded && (
+        <BalanceGauge
+          {...buGu}
+          position={balancePosition(preview.figures.buGu)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { paddingHorizontal: PADDING, paddingTop: 2, paddingBottom: 6 },
+  cells: { flexDirection: "row", alignItems: "center", gap: GAP },
+});
