@@ -53,7 +53,7 @@ export default function App({ storage, crashReporter }) {
         <StoresContext value={stores}>
           <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
             <StatusBar style="dark" />
-            <MenuProvider backHandler skipInstanceCheck>
+            <MenuProvider backHandler>
               <AppFrame>
                 <ErrorBoundary
                   FallbackComponent={RecoveryScreen}

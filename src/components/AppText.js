@@ -39,7 +39,7 @@ const sizeStyles = stylesFor(textSizes, (fontSize) => ({
 const toneStyles = stylesFor(colours, (color) => ({ color }));
 
 const styles = StyleSheet.create({
-  text: { fontFamily: fonts.regular },
+  text: { minWidth: 0, fontFamily: fonts.regular },
   strong: { fontFamily: fonts.strong },
   // For figures that move. Inter's tabular set also widens the hyphens in words.
   tabular: { fontVariant: ["tabular-nums"] },

@@ -1,16 +1,19 @@
 import AppText from "./AppText.js";
 
-/** A field's error, or else its line of help. */
+/** A field's error and its line of help, which is needed most just then. */
 export default function FieldMessage({ error, help }) {
-  if (error)
-    return (
-      <AppText key="error" role="alert" size="detail" tone="error">
-        {error}
-      </AppText>
-    );
-  return help ? (
-    <AppText size="detail" tone="quiet">
-      {help}
-    </AppText>
-  ) : null;
+  return (
+    <>
+      {error ? (
+        <AppText role="alert" size="detail" tone="error">
+          {error}
+        </AppText>
+      ) : null}
+      {help ? (
+        <AppText size="detail" tone="quiet">
+          {help}
+        </AppText>
+      ) : null}
+    </>
+  );
 }

@@ -73,6 +73,7 @@ const styles = StyleSheet.create({
   answers: {
     flexDirection: "row",
     flexWrap: "wrap",
+    alignItems: "center",
     justifyContent: "flex-end",
     gap: 8,
   },

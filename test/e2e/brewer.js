@@ -27,7 +27,7 @@ function brewerOn(page, url) {
 
     /** One tap, then the keys: a numeric field selects its own content. */
     async type(field, text) {
-      const input = typeof field === "string" ? brewer.field(field) : field;
+      const input = field.tap ? field : brewer.field(field);
       await input.blur();
       await input.tap();
       if ((await input.getAttribute("inputmode")) !== "decimal")
@@ -43,6 +43,21 @@ function brewerOn(page, url) {
       await (text === ""
         ? page.keyboard.press("Backspace")
         : page.keyboard.type(text));
+    },
+
+    async swipeLeft(rowName) {
+      const { y } = await brewer.text(rowName).boundingBox();
+      const device = await page.context().newCDPSession(page);
+      const touch = (type, ...xs) =>
+        device.send("Input.dispatchTouchEvent", {
+          type,
+          touchPoints: xs.map((x) => ({ x, y: y + 10 })),
+        });
+      await touch("touchStart", 280);
+      for (let x = 270; x >= 100; x -= 10) await touch("touchMove", x);
+      // A finger lifted in motion flings, and Chromium spends the next tap on stopping it.
+      await page.waitForTimeout(200);
+      await touch("touchEnd");
     },
 
     async fill(textsByField) {

@@ -15,6 +15,17 @@ const AXE_AT_HEIGHT = 640;
 // Runs in the page.
 function layoutFaults() {
   const faults = [];
+  function isClipped(node) {
+    const content = document.createRange();
+    content.selectNodeContents(node);
+    const overflow =
+      content.getBoundingClientRect().width -
+      node.getBoundingClientRect().width;
+    return (
+      node.scrollWidth > node.clientWidth + 1 ||
+      (getComputedStyle(node).textOverflow === "ellipsis" && overflow > 0.05)
+    );
+  }
   const scrollsSideways = (node) =>
     node !== null &&
     (getComputedStyle(node).overflowX === "auto" ||
@@ -37,8 +48,7 @@ function layoutFaults() {
 
     if ((left < -1 || right > innerWidth + 1) && !scrollsSideways(node))
       faults.push(`off screen: ${name}`);
-    if (isFigure && node.scrollWidth > node.clientWidth + 1)
-      faults.push(`clipped: ${name}`);
+    if (isFigure && isClipped(node)) faults.push(`clipped: ${name}`);
     if (isControl && Math.min(width, height) < 43.5)
       faults.push(`too small: ${name}`);
     if (/NaN|Infinity|undefined|null/.test(name))

@@ -261,3 +261,7 @@ test("following any remedy lands on the OG and leaves the calibration as it was"
   });
   assert.equal(followed.size, 5);
 });
+
+test("no remedy is drawn from a yield above 100%", () => {
+  assert.deepEqual(offers(preBoilOutlook(readings(27, 1.093), planB)), {});
+});

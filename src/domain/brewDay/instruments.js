@@ -53,8 +53,26 @@ export function asBrixReading(sg, factor) {
   return { instrument: "refractometer", value, factor };
 }
 
-/** The same wort as a hydrometer would show it. */
-export const asSgReading = (sg) => ({
+const asSgReading = (sg) => ({
   instrument: "plain",
   value: sg && roundTo(sg, DECIMALS.gravity),
 });
+
+/**
+ * Converts a wort gravity to °Brix at this factor, or with null back to SG. The
+ * other wort gravity, while still unread, takes the same instrument.
+ */
+export const withGravityScale = (brewLog, field, brixFactor) =>
+  ["preBoilSG", "postBoilSG"]
+    .filter((each) => each === field || brewLog[each] === null)
+    .reduce(
+      (log, each) =>
+        withReading(
+          log,
+          each,
+          brixFactor
+            ? asBrixReading(log[each], brixFactor)
+            : asSgReading(log[each]),
+        ),
+      brewLog,
+    );

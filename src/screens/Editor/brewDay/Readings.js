@@ -7,8 +7,8 @@ import { LIMITS, optional } from "../../../constants/limits.js";
 import {
   HYDROMETER_CALIBRATION_C,
   asBrixReading,
-  asSgReading,
   readingAsTaken,
+  withGravityScale,
   withReading,
 } from "../../../domain/brewDay/instruments.js";
 import { useCollection, useStores } from "../../../hooks/useStores.js";
@@ -159,7 +159,8 @@ export function GravityReading({ field }) {
 
 /** Hydrometer or refractometer. A reading already typed is converted. */
 export function GravityScale({ field }) {
-  const { taken, corrected, replace } = useReading(field);
+  const { taken } = useReading(field);
+  const editLog = useEditLog();
   const { brixFactor } = useCollection("settings");
   return (
     <Pills
@@ -168,10 +169,8 @@ export function GravityScale({ field }) {
       options={SCALES}
       value={taken.instrument === "refractometer"}
       onChange={(isBrix) =>
-        replace(
-          isBrix
-            ? asBrixReading(corrected, brixFactor)
-            : asSgReading(corrected),
+        editLog((log) =>
+          withGravityScale(log, field, isBrix ? brixFactor : null),
         )
       }
     />

@@ -11,8 +11,18 @@ import {
 import { clamp } from "../../../utils/rounding.js";
 import { useEditorActions } from "../session.js";
 
-// The mean width of a character of a figure in Inter, with a little to spare.
-const CHARACTER_EM = 0.64;
+// Widths in Inter, with a little to spare. The web has no adjustsFontSizeToFit.
+const CHARACTER_EM = { ".": 0.35, ",": 0.35, " ": 0.35, "%": 1.1, M: 1 };
+const DIGIT_EM = 0.72;
+const SMALL_LETTER_EM = 0.6;
+const widthInEm = (text) =>
+  Array.from(text).reduce(
+    (sum, character) =>
+      sum +
+      (CHARACTER_EM[character] ??
+        (/[a-z]/.test(character) ? SMALL_LETTER_EM : DIGIT_EM)),
+    0,
+  );
 
 /** One line that shrinks to fit `width`, and follows the system's text size while there is room. */
 const FittedText = memo(function FittedText({
@@ -21,7 +31,7 @@ const FittedText = memo(function FittedText({
   size = "caption",
   ...props
 }) {
-  const fittingSize = width / (text.length * CHARACTER_EM);
+  const fittingSize = width / widthInEm(text);
   const room = fittingSize / textSizes[size];
   return (
     <AppText

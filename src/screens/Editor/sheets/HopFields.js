@@ -80,7 +80,7 @@ export default function HopFields({ form, saved }) {
           form={form}
           name="alphaPct"
           label="Alfa-ácido"
-          help="Vem no pacote. Saaz 3, Cascade 6, Citra 12."
+          help="No pacote; de 3 a 16%."
         />
       </Columns>
       {saved && inKettle && <KeepIbuOffer form={form} saved={saved} />}

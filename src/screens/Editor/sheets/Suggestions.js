@@ -3,11 +3,13 @@ import { useWatch } from "react-hook-form";
 import { ScrollView, StyleSheet } from "react-native";
 import AppText from "../../../components/AppText.js";
 import Tappable from "../../../components/Tappable.js";
+import { HOP_USES } from "../../../constants/labels.js";
 import { toFormValues } from "../../../domain/formSchemas.js";
 import { historySearch } from "../../../domain/ingredientHistory.js";
 import { INGREDIENTS } from "../../../domain/ingredients.js";
 import { useCollection } from "../../../hooks/useStores.js";
 import { colours, sizes } from "../../../theme.js";
+import { joinDetails } from "../../../utils/format.js";
 import { TRAITS_TEXT } from "../ingredientTexts.js";
 
 const MOST_SHOWN = 6;
@@ -54,7 +56,7 @@ export default function Suggestions({ kind, form, savedName }) {
             {entry.name}
           </AppText>
           <AppText size="caption" tone="quiet" numberOfLines={1}>
-            {TRAITS_TEXT[kind](entry)}
+            {joinDetails(TRAITS_TEXT[kind](entry), HOP_USES[entry.use])}
           </AppText>
         </Tappable>
       ))}
