@@ -12,6 +12,11 @@ const projectFor = (platform) => ({
   displayName: platform,
   testMatch: ["<rootDir>/test/native/*.test.js"],
   setupFilesAfterEnv: ["<rootDir>/test/native/setup.js"],
+  // The source, as Metro takes it: the CommonJS build loses its worklets.
+  moduleNameMapper: {
+    "^react-native-gesture-handler/ReanimatedSwipeable$":
+      "react-native-gesture-handler/src/components/ReanimatedSwipeable",
+  },
   transformIgnorePatterns: [`node_modules/(?!${SOURCE_PACKAGES.join("|")})`],
 });
 

@@ -82,10 +82,10 @@ export function createEditorSession(stores, recipeId) {
       setDraft: (draft) => set({ draft }),
       setClearsManualFg: (clearsManualFg) => set({ clearsManualFg }),
 
-      /** Makes a draft, by default the one on show, the recipe. */
-      applyDraft(draft = get().draft) {
-        const { recipe } = selectPreview({ ...get(), draft });
-        get().edit(() => recipe);
+      /** Makes the previewed recipe, with any last `changes`, the saved one. */
+      applyDraft(changes) {
+        const { recipe } = selectPreview(get());
+        get().edit(() => ({ ...recipe, ...changes }));
         set(NO_SHEET);
       },
     };

@@ -6,6 +6,7 @@ import { platoFromSg, sgFromPlato } from "../gravity.js";
 export const DEFAULT_BRIX_FACTOR = 1.04;
 export const HYDROMETER_CALIBRATION_C = 20;
 const COOLED_FRACTION = 0.96;
+const WORT_GRAVITIES = ["preBoilSG", "postBoilSG"];
 
 // Kell's 1975 equation for water at one atmosphere.
 const waterKgPerM3 = (tempC) =>
@@ -63,16 +64,25 @@ const asSgReading = (sg) => ({
  * other wort gravity, while still unread, takes the same instrument.
  */
 export const withGravityScale = (brewLog, field, brixFactor) =>
-  ["preBoilSG", "postBoilSG"]
-    .filter((each) => each === field || brewLog[each] === null)
-    .reduce(
-      (log, each) =>
-        withReading(
-          log,
-          each,
-          brixFactor
-            ? asBrixReading(log[each], brixFactor)
-            : asSgReading(log[each]),
-        ),
-      brewLog,
-    );
+  WORT_GRAVITIES.filter(
+    (each) => each === field || brewLog[each] === null,
+  ).reduce(
+    (log, each) =>
+      withReading(
+        log,
+        each,
+        brixFactor
+          ? asBrixReading(log[each], brixFactor)
+          : asSgReading(log[each]),
+      ),
+    brewLog,
+  );
+
+/** A brew day has one refractometer, so its factor serves every reading in °Brix. */
+export const withBrixFactor = (brewLog, factor) =>
+  WORT_GRAVITIES.reduce((log, field) => {
+    const taken = readingAsTaken(log, field);
+    return taken.instrument === "refractometer"
+      ? withReading(log, field, { ...taken, factor })
+      : log;
+  }, brewLog);

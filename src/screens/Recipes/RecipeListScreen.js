@@ -9,6 +9,7 @@ import SearchResults from "../../components/SearchResults.js";
 import { lastEditedFirst } from "../../domain/records.js";
 import { useRecipesWhileFocused } from "../../hooks/useRecipesWhileFocused.js";
 import { useStores } from "../../hooks/useStores.js";
+import { sizes } from "../../theme.js";
 import { searchOver } from "../../utils/text.js";
 import RecipeRow from "./RecipeRow.js";
 
@@ -66,6 +67,8 @@ export default function RecipeListScreen({ navigation }) {
           query={query}
           data={search(query)}
           renderItem={renderRecipe}
+          // Swipeable rows are slow to mount, and start-up waits for those off screen too.
+          drawDistance={sizes.listRow * 1.5}
           noResultsTitle="Nenhuma receita encontrada"
         />
       )}

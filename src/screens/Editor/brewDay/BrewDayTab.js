@@ -6,11 +6,11 @@ import { useEditor } from "../session.js";
 import Afterwards from "./Afterwards.js";
 import Contradictions from "./Contradictions.js";
 import CorrectionsDone from "./CorrectionsDone.js";
+import { GravityScale } from "./InstrumentChoices.js";
 import Outlook from "./Outlook.js";
 import {
   FinalGravityReading,
   GravityReading,
-  GravityScale,
   VolumeReading,
 } from "./Readings.js";
 import Result from "./Result.js";

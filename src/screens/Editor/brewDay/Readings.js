@@ -1,17 +1,15 @@
 import { StyleSheet, View } from "react-native";
 import { useShallow } from "zustand/react/shallow";
-import CheckRow from "../../../components/CheckRow.js";
 import LiveNumberField from "../../../components/LiveNumberField.js";
-import Pills from "../../../components/Pills.js";
 import { LIMITS, optional } from "../../../constants/limits.js";
 import {
   HYDROMETER_CALIBRATION_C,
   asBrixReading,
   readingAsTaken,
-  withGravityScale,
+  withBrixFactor,
   withReading,
 } from "../../../domain/brewDay/instruments.js";
-import { useCollection, useStores } from "../../../hooks/useStores.js";
+import { useStores } from "../../../hooks/useStores.js";
 import { selectFigures, selectPlan } from "../../../stores/editorSelectors.js";
 import {
   formatGravity,
@@ -19,6 +17,7 @@ import {
   formatNumber,
 } from "../../../utils/format.js";
 import { useEditor } from "../session.js";
+import { HeatCheck } from "./InstrumentChoices.js";
 import { READING_NAMES } from "./readingNames.js";
 import { selectBrewLog, useEditLog } from "./useBrewLog.js";
 
@@ -26,11 +25,6 @@ const LITRES = optional(LIMITS.measuredL);
 const SG = optional(LIMITS.sg);
 const BRIX = optional(LIMITS.brix);
 const SAMPLE_TEMP = optional(LIMITS.sampleTempC);
-
-const SCALES = [
-  [false, "SG"],
-  [true, "°Brix"],
-];
 
 function useReading(field) {
   const taken = useEditor(
@@ -43,11 +37,13 @@ function useReading(field) {
       : selectPlan(state)?.readings[field],
   );
   const editLog = useEditLog();
-  const replace = (reading, gesture) =>
-    editLog((log) => withReading(log, field, reading), gesture);
+
   const setter = (key) => (value, gesture) =>
-    replace({ ...taken, [key]: value }, gesture);
-  return { field, taken, corrected, planned, replace, setter };
+    editLog(
+      (log) => withReading(log, field, { ...taken, [key]: value }),
+      gesture,
+    );
+  return { field, taken, corrected, planned, setter };
 }
 
 function ReadingField({ reading, format, plannedNote = "", ...props }) {
@@ -64,24 +60,6 @@ function ReadingField({ reading, format, plannedNote = "", ...props }) {
   );
 }
 
-function InstrumentCheck({
-  reading: { field, taken, replace },
-  label,
-  instrument,
-}) {
-  return (
-    <CheckRow
-      size="detail"
-      label={label}
-      aria-label={`${label}: ${READING_NAMES[field]}`}
-      isChecked={taken.instrument === instrument}
-      onChange={(isOn) =>
-        replace({ instrument: isOn ? instrument : "plain", value: taken.value })
-      }
-    />
-  );
-}
-
 export function VolumeReading({ field }) {
   const reading = useReading(field);
   return (
@@ -92,23 +70,20 @@ export function VolumeReading({ field }) {
         limit={LITRES}
         format={formatLitres}
       />
-      <InstrumentCheck
-        reading={reading}
-        label="Lido quente"
-        instrument="hotVolume"
-      />
+      <HeatCheck field={field} label="Lido quente" instrument="hotVolume" />
     </View>
   );
 }
 
 export function GravityReading({ field }) {
   const { settings } = useStores();
+  const editLog = useEditLog();
   const reading = useReading(field);
   const { taken, planned, setter } = reading;
   const isBrix = taken.instrument === "refractometer";
 
   function setFactor(brixFactor, gesture) {
-    setter("factor")(brixFactor, gesture);
+    editLog((log) => withBrixFactor(log, brixFactor), gesture);
     settings.getState().change({ brixFactor });
   }
 
@@ -137,8 +112,8 @@ export function GravityReading({ field }) {
           />
         </View>
       ) : (
-        <InstrumentCheck
-          reading={reading}
+        <HeatCheck
+          field={field}
           label="Amostra quente"
           instrument="warmHydrometer"
         />
@@ -154,26 +129,6 @@ export function GravityReading({ field }) {
         />
       )}
     </View>
-  );
-}
-
-/** Hydrometer or refractometer. A reading already typed is converted. */
-export function GravityScale({ field }) {
-  const { taken } = useReading(field);
-  const editLog = useEditLog();
-  const { brixFactor } = useCollection("settings");
-  return (
-    <Pills
-      label={`Escala: ${READING_NAMES[field]}`}
-      hidesLabel
-      options={SCALES}
-      value={taken.instrument === "refractometer"}
-      onChange={(isBrix) =>
-        editLog((log) =>
-          withGravityScale(log, field, isBrix ? brixFactor : null),
-        )
-      }
-    />
   );
 }
 

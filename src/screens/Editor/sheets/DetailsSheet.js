@@ -58,18 +58,9 @@ function previewDetails(recipe, profiles, values, wantsScaling) {
   };
 }
 
-/** The recipe's name, batch, boil and profile; a new batch or profile may scale the amounts. */
-export default function DetailsSheet() {
+function PreviewedBatchFields({ form }) {
   const recipe = useEditor(selectRecipe);
   const profiles = useEditor((state) => state.profiles);
-  const { applyDraft, closeSheet } = useEditorActions();
-  const { name, batchL, boilMin, equipmentId } = recipe;
-  const { form, isDirty, settleProfile } = useRecipeForm({
-    name,
-    batchL,
-    boilMin,
-    equipmentId,
-  });
   const values = useWatch({ control: form.control });
   const [wantsScaling, setWantsScaling] = useState(false);
 
@@ -79,21 +70,8 @@ export default function DetailsSheet() {
   );
   useDraft(draft);
 
-  const save = (details) =>
-    applyDraft({
-      ...draft,
-      recipe: { ...draft.recipe, ...settleProfile(details) },
-    });
-
   return (
-    <Sheet
-      title="Dados da receita"
-      isDirty={isDirty}
-      canConfirm={!refusal}
-      onConfirm={form.handleSubmit(save)}
-      onCancel={closeSheet}
-    >
-      <FormField form={form} name="name" label="Nome da receita" />
+    <>
       <BatchFields form={form}>
         {canScale && (
           <Pills
@@ -128,6 +106,34 @@ export default function DetailsSheet() {
           lists={["fermentables", "hops"]}
         />
       )}
+    </>
+  );
+}
+
+/** The recipe's name, batch, boil and profile; a new batch or profile may scale the amounts. */
+export default function DetailsSheet() {
+  const { name, batchL, boilMin, equipmentId } = useEditor(selectRecipe);
+  const hasDraft = useEditor((state) => state.draft !== null);
+  const { applyDraft, closeSheet } = useEditorActions();
+  const { form, isDirty, settleProfile } = useRecipeForm({
+    name,
+    batchL,
+    boilMin,
+    equipmentId,
+  });
+
+  return (
+    <Sheet
+      title="Dados da receita"
+      isDirty={isDirty}
+      canConfirm={hasDraft}
+      onConfirm={form.handleSubmit((details) =>
+        applyDraft(settleProfile(details)),
+      )}
+      onCancel={closeSheet}
+    >
+      <FormField form={form} name="name" label="Nome da receita" />
+      <PreviewedBatchFields form={form} />
     </Sheet>
   );
 }

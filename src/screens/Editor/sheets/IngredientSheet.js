@@ -56,7 +56,7 @@ export default function IngredientSheet({ kind, id }) {
   const { find, put, drop, blank, tidy } = INGREDIENTS[kind];
   const { history, newId } = useStores();
   const recipe = useEditor(selectRecipe);
-  const { setDraft, applyDraft, closeSheet } = useEditorActions();
+  const { edit, setDraft, applyDraft, closeSheet } = useEditorActions();
 
   const saved = find(recipe, id);
   const [initial] = useState(() =>
@@ -80,7 +80,13 @@ export default function IngredientSheet({ kind, id }) {
 
   function save(item) {
     history.getState().remember(kind, tidy(item));
-    applyDraft(draftWith(item));
+    setDraft(draftWith(item));
+    applyDraft();
+  }
+
+  function remove() {
+    edit((current) => drop(current, id));
+    closeSheet();
   }
 
   return (
@@ -92,7 +98,7 @@ export default function IngredientSheet({ kind, id }) {
             icon="trash-can-outline"
             label="Excluir"
             color={colours.quiet}
-            onPress={() => applyDraft({ recipe: drop(recipe, id) })}
+            onPress={remove}
           />
         )
       }
