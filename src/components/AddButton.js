@@ -1,20 +1,20 @@
 import { StyleSheet } from "react-native";
 import { FAB } from "react-native-paper";
 import { sizes } from "../theme.js";
-import { useIsShort } from "./AppFrame.js";
+import { useIsCramped } from "./AppFrame.js";
 
-/** Floats over its list; when height is short it docks, clear of the row being typed in. */
+/** Floats over its list; above a keyboard it docks, clear of the row being typed in. */
 export default function AddButton({ label, onPress }) {
-  const isShort = useIsShort();
+  const isCramped = useIsCramped();
   return (
     <FAB
       icon="plus"
       label={label}
       onPress={onPress}
       animated={false}
-      mode={isShort ? "flat" : "elevated"}
-      customSize={isShort ? sizes.touch : undefined}
-      style={isShort ? styles.docked : styles.floating}
+      mode={isCramped ? "flat" : "elevated"}
+      customSize={isCramped ? sizes.touch : undefined}
+      style={isCramped ? styles.docked : styles.floating}
     />
   );
 }

@@ -1,13 +1,6 @@
 import { usePatientError } from "../hooks/usePatientError.js";
+import NumberInput from "./NumberInput.js";
 import TextField from "./TextField.js";
-
-export const NUMBER_PAD_PROPS = {
-  inputMode: "decimal",
-  selectTextOnFocus: true,
-  enterKeyHint: "done",
-  // iOS's decimal pad has no return key; this puts a button above it.
-  inputAccessoryViewButtonLabel: "Concluir",
-};
 
 export default function NumberField({
   limit,
@@ -19,6 +12,6 @@ export default function NumberField({
 }) {
   const field = usePatientError({ text, error, onChangeText, onBlur }, limit);
   return (
-    <TextField unit={limit.unit} {...NUMBER_PAD_PROPS} {...props} {...field} />
+    <TextField Input={NumberInput} unit={limit.unit} {...props} {...field} />
   );
 }

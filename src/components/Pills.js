@@ -22,6 +22,7 @@ export default function Pills({
             <Tappable
               key={String(option)}
               role="radio"
+              accessibilityHint={label}
               aria-checked={isChosen}
               onPress={() => isChosen || onChange(option)}
               style={styles.target}

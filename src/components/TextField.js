@@ -6,6 +6,7 @@ import FieldMessage from "./FieldMessage.js";
 import { FieldArea } from "./FieldScroll.js";
 
 export default function TextField({
+  Input = TextInput,
   label,
   text,
   unit,
@@ -26,7 +27,7 @@ export default function TextField({
           error && inputStyles.invalid,
         ]}
       >
-        <TextInput
+        <Input
           aria-label={label}
           aria-invalid={Boolean(error)}
           autoCorrect={false}

@@ -16,10 +16,13 @@ function scrubError(error) {
   const { errorClass, errorMessage, stacktrace } = error;
   error.errorClass = ERROR_CLASS.test(errorClass) ? errorClass : "Error";
   error.errorMessage = "";
-  error.stacktrace = stacktrace.filter(
-    ({ file, lineNumber }) =>
-      file && lineNumber && !`${errorClass}: ${errorMessage}`.includes(file),
-  );
+  error.stacktrace = stacktrace
+    .filter(
+      ({ file, lineNumber }) =>
+        file && lineNumber && !`${errorClass}: ${errorMessage}`.includes(file),
+    )
+    // On iOS the bundle's folder is named by a lasting id.
+    .map((frame) => ({ ...frame, file: frame.file.split("/").pop() }));
 }
 
 function scrubEvent(event) {
@@ -45,10 +48,7 @@ function deliverOnce(client) {
   };
 }
 
-/** `config` holds Bugsnag's `apiKey`, and optionally its `endpoints`. */
-export function startCrashReporter(config) {
-  if (!config?.apiKey) return silentCrashReporter;
-
+function startBugsnag(config) {
   // Bugsnag starts NetInfo, which would otherwise poll an outside host on iOS.
   NetInfo.configure({ reachabilityShouldRun: () => false });
 
@@ -71,4 +71,14 @@ export function startCrashReporter(config) {
       }),
     leaveBreadcrumb: (message) => client.leaveBreadcrumb(message),
   };
+}
+
+/** `config` holds Bugsnag's `apiKey`, and optionally its `endpoints`. */
+export function startCrashReporter(config) {
+  try {
+    return config.apiKey ? startBugsnag(config) : silentCrashReporter;
+  } catch {
+    // Bugsnag reads the keychain as it starts. The app must open even if that fails.
+    return silentCrashReporter;
+  }
 }

@@ -3,7 +3,7 @@
  * - `notify(error, { where })` reports an error; `where` is a fixed word of ours.
  * - `leaveBreadcrumb(message)` notes a fixed message for the next report.
  *
- * This one serves a build with no Bugsnag key.
+ * This one serves when Bugsnag has no key, or fails to start.
  */
 export const silentCrashReporter = {
   notify() {},

@@ -13,12 +13,17 @@ const FULL_FROM_BYTES = 1_800_000;
 export function createPersistence({ storage, onWriteFailed }) {
   // A collection has a slot, and so can be written, only once it has been read.
   const slots = {};
+  // iOS forgets a key whose file it failed to read, and then answers that the
+  // key is empty, until the app restarts.
+  const knownToExist = new Set();
   let autosaveTimer;
 
   async function readCollection(collection) {
     try {
       const text = await storage.getItem(storageKey(collection));
-      return { collection, text, ...decode(collection, text) };
+      return text === null && knownToExist.has(collection)
+        ? { collection, fault: "readFailed" }
+        : { collection, text, ...decode(collection, text) };
     } catch {
       return { collection, fault: "readFailed" };
     }
@@ -67,7 +72,15 @@ export function createPersistence({ storage, onWriteFailed }) {
     COLLECTIONS.forEach(write);
   }
 
-  const readAll = () => Promise.all(COLLECTIONS.map(readCollection));
+  async function readAll() {
+    const results = await Promise.all(COLLECTIONS.map(readCollection));
+    const failed = results.filter(({ fault }) => fault === "readFailed");
+    // An empty key fails only when the whole storage does.
+    if (failed.length < results.length) {
+      for (const { collection } of failed) knownToExist.add(collection);
+    }
+    return results;
+  }
 
   return {
     /** One `{ collection, data, damaged }` or `{ collection, fault }` each. */

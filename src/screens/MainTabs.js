@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useIsShort } from "../components/AppFrame.js";
+import { useIsCramped } from "../components/AppFrame.js";
 import AppText from "../components/AppText.js";
 import Icon from "../components/Icon.js";
 import Tappable from "../components/Tappable.js";
@@ -8,11 +8,11 @@ import { FIXED_LINE_FONT_SCALE, colours, sizes } from "../theme.js";
 
 export default function MainTabs({ sections, current, onChoose }) {
   const { bottom } = useSafeAreaInsets();
-  const isShort = useIsShort();
+  const isCramped = useIsCramped();
   return (
     <View
       role="tablist"
-      style={[styles.bar, !isShort && { paddingBottom: bottom }]}
+      style={[styles.bar, !isCramped && { paddingBottom: bottom }]}
     >
       {Object.entries(sections).map(([name, { icon }]) => {
         const tone = name === current ? "control" : "quiet";

@@ -1,6 +1,7 @@
 // The real Bugsnag client, aimed only at a server of this test's own on loopback.
 import NetInfo from "@react-native-community/netinfo";
 import { screen, waitFor } from "@testing-library/react-native";
+import * as SecureStore from "expo-secure-store";
 import { once } from "node:events";
 import http from "node:http";
 import { text as readText } from "node:stream/consumers";
@@ -14,7 +15,7 @@ jest.mock("@react-native-community/netinfo", () =>
 );
 jest.mock("expo-device", () => ({ modelName: "Modelo X" }));
 jest.mock("expo-secure-store", () => ({
-  getItem: () => null,
+  getItem: jest.fn(() => null),
   setItem: (_key, id) => mockDeviceIds.push(id),
 }));
 jest.mock(
@@ -101,6 +102,13 @@ test("with no key nothing starts and nothing is sent", () => {
   expect(fetch).not.toHaveBeenCalled();
 });
 
+test("a keychain fault in Bugsnag's start doesn't stop the app", () => {
+  SecureStore.getItem.mockImplementationOnce(() => {
+    throw new Error("keychain locked");
+  });
+  expect(startReporter).not.toThrow();
+});
+
 test("a render error is reported with the device model, and without the recipe", async () => {
   // React logs the error that its boundary caught.
   const log = jest.spyOn(console, "error").mockImplementation(() => {});
@@ -117,6 +125,7 @@ test("a render error is reported with the device model, and without the recipe",
   });
   expect(event.exceptions[0].stacktrace.length).toBeGreaterThan(0);
   expect(received[0].body).not.toContain(MARKER);
+  expect(received[0].body).not.toContain(process.cwd());
   log.mockRestore();
 });
 

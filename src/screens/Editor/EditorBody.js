@@ -67,6 +67,7 @@ export default function EditorBody() {
   return (
     <View style={styles.fill}>
       <View
+        collapsable={false}
         aria-hidden={sheet !== null}
         style={[styles.fill, sheet && styles.covered]}
       >

@@ -1,4 +1,5 @@
 import { useEffect, useState } from "react";
+import { Keyboard } from "react-native";
 import Screen from "../../components/Screen.js";
 import { useStores } from "../../hooks/useStores.js";
 import { createEditorSession } from "../../stores/editorSession.js";
@@ -19,6 +20,15 @@ export default function EditorScreen({ route }) {
         session.setState({ profiles: data }),
       ),
     [stores, session],
+  );
+
+  // A field that a sheet covers must not go on taking keys.
+  useEffect(
+    () =>
+      session.subscribe(({ sheet }, before) => {
+        if (sheet && !before.sheet) Keyboard.dismiss();
+      }),
+    [session],
   );
 
   return (

@@ -58,7 +58,19 @@ export default function SwipeRow({ id, actions, onPress, ...row }) {
       onSwipeableClose={() => setIsSwiped(false)}
     >
       {/* A swipe by mouse ends in a click, which must not open the row. */}
-      <ListRow {...row} onPress={() => isSwiped || onPress()}>
+      <ListRow
+        {...row}
+        onPress={() => isSwiped || onPress()}
+        accessibilityActions={actions.map(({ label }) => ({
+          name: label,
+          label,
+        }))}
+        onAccessibilityAction={({ nativeEvent }) =>
+          actions
+            .find(({ label }) => label === nativeEvent.actionName)
+            ?.onPress()
+        }
+      >
         <RowMenu rowName={row.name} actions={actions} />
       </ListRow>
     </Swipeable>

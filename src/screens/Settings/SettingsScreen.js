@@ -33,8 +33,8 @@ export default function SettingsScreen() {
           </AppText>
           <AppText tone="quiet">Versão {Constants.expoConfig?.version}</AppText>
           <AppText>
-            Suas receitas ficam só neste aparelho. Desinstalar o app apaga todas
-            elas.
+            Suas receitas ficam só neste aparelho, fora dos backups. Desinstalar
+            o app apaga todas elas.
           </AppText>
         </Card>
         <AppText role="heading" strong>

@@ -37,7 +37,10 @@ export default function UnreadableDataScreen({
       <EmptyState
         icon="database-alert-outline"
         title="Não foi possível ler seus dados"
-        text={[...causes, "Nada foi apagado."].join("\n")}
+        text={[
+          ...causes,
+          `Nada foi apagado.${canStartOver ? "" : " Se continuar, feche e reabra o app."}`,
+        ].join("\n")}
       >
         <ActionButton label="Tentar de novo" disabled={isBusy} onPress={load} />
         {canStartOver && (

@@ -124,6 +124,21 @@ test("a key that can't be read is never written, and can be tried again", async 
   assert.deepEqual(app.recipes.getState().data, [B]);
 });
 
+test("a key that fails alone and then reads as empty, as on iOS, is still unread", async () => {
+  const storage = storageWith([B]);
+  const { getItem } = storage;
+  storage.getItem = async (key) => {
+    if (key !== RECIPES || !storage.items[key]) return getItem(key);
+    delete storage.items[key];
+    throw new Error("file unreadable");
+  };
+  const app = await startStores(storage);
+  await app.startup.getState().load();
+  assert.deepEqual(app.startup.getState().faults, [
+    { collection: "recipes", fault: "readFailed" },
+  ]);
+});
+
 test("damaged records don't hide the others, and survive later saves", async () => {
   const damaged = [
     null,

@@ -16,6 +16,7 @@ import { summaryCells } from "./summaryCells.js";
 const PADDING = 10;
 const GAP = 3;
 const GLASS = { width: 32, height: 46 };
+const SMALL_GLASS = { width: 16, height: 23 };
 const TARGETS = ["og", "ibu", "colour"];
 
 /** The fixed header. When height is short it folds to one line of figures. */
@@ -27,11 +28,12 @@ export default function Summary() {
   const window = useWindowDimensions();
   const { buGu, ...cells } = summaryCells(preview, saved, useColourUnit());
 
+  const glass = isFolded ? SMALL_GLASS : GLASS;
   const free =
-    Math.min(window.width, sizes.widestColumn) - 2 * PADDING - 5 * GAP;
+    Math.min(window.width, sizes.widestColumn) - 2 * PADDING - glass.width;
   const layout = {
     isFolded,
-    width: isFolded ? free / 6 : (free - GLASS.width) / 5,
+    width: free / (isFolded ? 6 : 5) - GAP,
     showsChange: sheetType !== undefined,
   };
   // Another sheet may hold typed text, which opening a target would throw away.
@@ -49,11 +51,8 @@ export default function Summary() {
             isLocked={isLocked}
           />
         ))}
-        {isFolded ? (
-          <SummaryCell {...buGu} {...layout} />
-        ) : (
-          <BeerGlass srm={preview.figures.srm} height={GLASS.height} />
-        )}
+        {isFolded && <SummaryCell {...buGu} {...layout} />}
+        <BeerGlass srm={preview.figures.srm} height={glass.height} />
       </View>
       {!isFolded && (
         <BalanceGauge

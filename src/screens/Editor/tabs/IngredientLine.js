@@ -1,10 +1,10 @@
 import { useState } from "react";
-import { StyleSheet, TextInput, View, useWindowDimensions } from "react-native";
+import { StyleSheet, View, useWindowDimensions } from "react-native";
 import AppText from "../../../components/AppText.js";
 import FieldMessage from "../../../components/FieldMessage.js";
 import { FieldArea } from "../../../components/FieldScroll.js";
 import IconAction from "../../../components/IconAction.js";
-import { NUMBER_PAD_PROPS } from "../../../components/NumberField.js";
+import NumberInput from "../../../components/NumberInput.js";
 import Tappable from "../../../components/Tappable.js";
 import { inputStyles } from "../../../components/TextField.js";
 import { LIMITS } from "../../../constants/limits.js";
@@ -74,8 +74,7 @@ export default function IngredientLine({ kind, item, stripeHex, children }) {
             ]}
           >
             {stepper("minus", "Diminuir", -1)}
-            <TextInput
-              {...NUMBER_PAD_PROPS}
+            <NumberInput
               testID={`${kind}-${field}`}
               aria-label={`${AMOUNT_LABELS[kind]} ${item.name}`}
               aria-invalid={Boolean(error)}
