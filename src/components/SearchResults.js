@@ -1,6 +1,6 @@
 import { FlashList } from "@shopify/flash-list";
-import { useEffect, useRef } from "react";
-import { StyleSheet } from "react-native";
+import { useEffect, useLayoutEffect, useRef } from "react";
+import { StyleSheet, View } from "react-native";
 import { sizes } from "../theme.js";
 import EmptyState from "./EmptyState.js";
 
@@ -8,6 +8,19 @@ import EmptyState from "./EmptyState.js";
 const FOLLOW_NEW_ROWS = { disabled: true };
 
 const idOf = ({ id }) => id;
+
+// A layout event can arrive after a search has removed or renumbered its row,
+// and FlashList throws on the stale index. Only the row's present handler gets it.
+function Cell({ onLayout, index, ...props }) {
+  const handler = useRef(null);
+  useLayoutEffect(() => {
+    handler.current = onLayout;
+    return () => {
+      handler.current = null;
+    };
+  }, [onLayout]);
+  return <View {...props} onLayout={(event) => handler.current?.(event)} />;
+}
 
 /** A searched list. It returns to its top for a new query or a new first row. */
 export default function SearchResults({ query, noResultsTitle, ...listProps }) {
@@ -30,6 +43,7 @@ export default function SearchResults({ query, noResultsTitle, ...listProps }) {
     <FlashList
       ref={list}
       keyExtractor={idOf}
+      CellRendererComponent={Cell}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={FOLLOW_NEW_ROWS}
       contentContainerStyle={styles.content}

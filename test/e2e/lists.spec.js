@@ -122,3 +122,21 @@ test("the colour unit leads in the list, the header and the chart, after a resta
     page.getByRole("img", { name: "SRM 9,9: dentro. Faixa de 6,0 a 14,0" }),
   ).toBeVisible();
 });
+
+test("a search that overtakes the list's layout events breaks nothing", async ({
+  brewer,
+  page,
+}) => {
+  await brewer.start(SAMPLES);
+  await brewer.field("Buscar receita").fill("weiss");
+  // Layout events wait on a timer, which a busy device runs late.
+  await page.evaluate(() => {
+    const { setTimeout } = window;
+    window.setTimeout = (callback, ms = 0) => setTimeout(callback, ms + 1000);
+  });
+  await brewer.field("Buscar receita").fill("");
+  await page.waitForTimeout(200);
+  await brewer.field("Buscar receita").fill("maracuja");
+  await page.waitForTimeout(1200);
+  await expect(brewer.button(/^Mais opções/)).toHaveCount(1);
+});
