@@ -3,6 +3,7 @@ import {
   use,
   useCallback,
   useEffect,
+  useImperativeHandle,
   useMemo,
   useRef,
 } from "react";
@@ -28,11 +29,12 @@ export function FieldArea({ isFocused, ...props }) {
  * A padded scroll view, or the list given in `as`, that keeps the focused field
  * and its message in sight when the keyboard takes height away.
  */
-export default function FieldScroll({ as: List, ...props }) {
+export default function FieldScroll({ as: List, ref, ...props }) {
   const frame = useRef(null);
   const scroller = useRef(null);
   const field = useRef(null);
   const offset = useRef(0);
+  useImperativeHandle(ref, () => scroller.current);
 
   const reveal = useCallback(() => {
     field.current?.measureInWindow((_x, top, _width, height) => {

@@ -14,7 +14,7 @@ export const LIMITS = {
   sg,
 
   kg: { min: 0.001, max: 1000, unit: "kg" },
-  potentialPct: percent(0, 100),
+  potentialPct: { ...percent(0, 100), isPotential: true },
   ebc: { min: 0, max: 3000, unit: "EBC", groupsThousands: true },
   grams: grams(0.1, 10000),
   alphaPct: percent(0, 30),

@@ -60,8 +60,18 @@ const takenReading = (taken) =>
   takenFields(taken) &&
   (taken.instrument !== "refractometer" || taken.factor > 0);
 
+const earlierReading = shape({
+  value: orNull(amount),
+  sugarG: amount,
+  waterL: amount,
+});
 const stageCorrections = optional(
-  shape(each(CORRECTION_KINDS, optional(amount))),
+  shape({
+    ...each(CORRECTION_KINDS, optional(amount)),
+    readBefore: optional(
+      shape({ postBoilL: earlierReading, postBoilSG: earlierReading }),
+    ),
+  }),
 );
 
 export const isRecipe = shape({

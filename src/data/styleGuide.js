@@ -11,6 +11,24 @@ export const styleTitle = ({ code, namePt }) => `${code} ${namePt}`;
 export const categoryTitle = ({ categoryNo, category }) =>
   categoryNo ? `${categoryNo}. ${category}` : category;
 
+// What Brazilian brewers also call these styles.
+const NICKNAMES = {
+  "1B": "pilsen",
+  "2A": "pilsen",
+  "3B": "pilsen pilsner",
+  "5D": "pilsen pilsner",
+  "11C": "esb",
+  "18B": "apa",
+  "20C": "ris russian",
+  "21B-new-england": "neipa",
+};
+
 export const searchStyles = searchOver(STYLES, (style) =>
-  [style.code, style.namePt, style.nameEn, style.category].join(" "),
+  [
+    style.code,
+    style.namePt,
+    style.nameEn,
+    style.category,
+    NICKNAMES[style.id],
+  ].join(" "),
 );

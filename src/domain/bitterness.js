@@ -52,9 +52,10 @@ export function aromaGramsPerLitre({ hops, batchL }) {
   return dose;
 }
 
-/** "longerThanBoil", "neverBoils" or null. */
+/** "longerThanBoil", "neverBoils", "neverStands" or null. */
 export function hopTimingDoubt({ use, minutes }, boilMin) {
-  if (use !== "boil") return null;
+  if (use !== "boil")
+    return isFlameOff({ use }) && minutes === 0 ? "neverStands" : null;
   if (minutes > boilMin) return "longerThanBoil";
   return minutes === 0 ? "neverBoils" : null;
 }

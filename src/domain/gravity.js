@@ -1,6 +1,9 @@
-// A kilo of pure sucrose in one litre: 46 points per pound per gallon, in metric.
+// Pure sucrose, in points per pound per gallon and per kilo per litre.
+const SUCROSE_PPG = 46;
 export const POINT_LITRES_PER_KG = 384;
 const STEEPED_EXTRACTION = 0.5;
+
+export const potentialPctFromPpg = (ppg) => (ppg / SUCROSE_PPG) * 100;
 
 export const pointsFromSg = (sg) => (sg - 1) * 1000;
 export const sgFromPoints = (points) => 1 + points / 1000;

@@ -1,5 +1,6 @@
 import { isWithin } from "../constants/limits.js";
-import { formatTyped, withUnit } from "../utils/format.js";
+import { formatNumber, formatTyped, withUnit } from "../utils/format.js";
+import { potentialPctFromPpg } from "./gravity.js";
 
 const MAX_CHARACTERS = 40;
 // Anything smaller would reopen in exponent notation.
@@ -12,6 +13,8 @@ const GROUPED = [
   { shape: /^[1-9]\d{0,2}(,\d{3})+\.\d*$/, mark: /,/g },
   { shape: /^[1-9]\d{0,2}( \d{3})+([.,]\d*)?$/, mark: / /g },
 ];
+// Other apps give a malt's potential as a gravity, 1.001 to 1.046.
+const POTENTIAL_AS_GRAVITY = /^1[.,]?0(0[1-9]|[1-3]\d|4[0-6])$/;
 const GRAVITY_WITHOUT_POINT = /^\d{2,4}$/;
 
 function withoutUnit(text, unit) {
@@ -26,7 +29,8 @@ function withoutGrouping(text) {
 
 function rangeMessage(limit) {
   const range = `${formatTyped(limit.min, limit)} a ${formatTyped(limit.max, limit)}`;
-  return `Use de ${limit.isGravity ? range : withUnit(range, limit.unit)}`;
+  const message = `Use de ${limit.isGravity ? range : withUnit(range, limit.unit)}`;
+  return limit.alternative ? `${message}, ${limit.alternative}` : message;
 }
 
 /**
@@ -59,6 +63,10 @@ export function parseNumber(typed, limit) {
       ? number / 1000
       : number;
 
+  if (limit.isPotential && POTENTIAL_AS_GRAVITY.test(digits)) {
+    const pct = formatNumber(potentialPctFromPpg(Number(digits.slice(-2))));
+    return { error: `Isso está em SG: em porcentagem, digite ${pct}` };
+  }
   if (!isWithin(value, limit)) {
     return { error: rangeMessage(limit), isUnfinished: value < limit.min };
   }

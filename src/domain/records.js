@@ -9,6 +9,9 @@ export const EMPTY_BREW_LOG = {
   measuredFG: null,
 };
 
+export const hasReadings = (brewLog) =>
+  Object.keys(EMPTY_BREW_LOG).some((field) => brewLog[field] !== null);
+
 export const TYPICAL_BATCH = { batchL: 20, boilMin: 60 };
 
 export const TYPICAL_EQUIPMENT = {

@@ -128,7 +128,7 @@ for (const [name, recipe, texts, remark] of [
 test("hot readings show their correction", async ({ brewer }) => {
   await brewer.edit(B, "Brassagem");
   await read(brewer, ["28", "1,024"]);
-  await brewer.checkbox(/^Lido quente.*pré/).tap();
+  await brewer.checkbox(/^Medido a quente.*pré/).tap();
   await brewer.checkbox(/^Amostra quente.*pré/).tap();
   await brewer.type(/^Temperatura da amostra/, "60");
   await brewer.sees("corrigido 26,9 L", "corrigido 1.040");
@@ -155,4 +155,31 @@ test("impossible readings are named, kept, and calibrate nothing", async ({
   expect((await brewer.stored("recipes"))[0].brewLog).toEqual(
     readings(27, 1.05, 23, 1.046, 25, null),
   );
+});
+
+test("sugar that no remedy offered can be recorded, and explains the gain", async ({
+  brewer,
+}) => {
+  await brewer.edit(
+    { ...B, brewLog: readings(27, 1.03, 23, 1.043) },
+    "Brassagem",
+  );
+  await brewer.sees("O extrato aumentou");
+  await brewer.tap("Registrar outra correção");
+  await brewer.type("Açúcar adicionado", "450");
+  await expect(brewer.id("contradiction")).toHaveCount(0);
+});
+
+test("a remedy after the boil carries the reading, whatever its scale", async ({
+  brewer,
+}) => {
+  await brewer.edit(
+    { ...B, brewLog: readings(27, 1.039, 20, 1.053) },
+    "Brassagem",
+  );
+  await brewer.tap(/3,0 L de água/);
+  await brewer.radio("°Brix").last().tap();
+  await expect(brewer.field("Densidade pós-fervura")).toHaveValue("13,6");
+  await brewer.sees("após a adição 1.046", "após a adição 23,0 L");
+  await expect(brewer.button(/Fiz isso/)).toHaveCount(0);
 });

@@ -191,6 +191,17 @@ test("the volumes, and a mash that leaves no sparge", async ({ brewer }) => {
   await brewer.sees("sem lavagem", "3,0 L além");
 });
 
+test("a new ingredient comes into view at the end of a long list", async ({
+  brewer,
+}) => {
+  await brewer.edit(PALE_ALE.recipe, "Lúpulos");
+  await brewer.add(
+    { Nome: "Sabro", Quantidade: "20", "Alfa-ácido": "14" },
+    "Dry hop",
+  );
+  await expect(brewer.field("Gramas de Sabro")).toBeInViewport();
+});
+
 test("the 101st fermentable is refused", async ({ brewer }) => {
   await brewer.edit({
     ...B,

@@ -51,6 +51,7 @@ test("no sentence serves two styles, and each category stands together", () => {
 
 test("search finds code, either name and category, blind to case and accents", () => {
   assert.deepEqual(idsFound("21a"), ["21A"]);
+  assert.deepEqual(idsFound("neipa"), ["21B-new-england"]);
   assert.deepEqual(idsFound("kolsch"), ["5B"]);
   assert.deepEqual(idsFound(" CATHARINA "), ["X4"]);
   assert.deepEqual(idsFound("trigo alemas"), ["10A", "10B", "10C"]);

@@ -97,6 +97,7 @@ test("a boil time that can't be right is named", () => {
     "longerThanBoil",
   );
   assert.equal(hopTimingDoubt({ use: "boil", minutes: 0 }, 60), "neverBoils");
+  assert.equal(hopTimingDoubt({ use: "late", minutes: 0 }, 60), "neverStands");
   assert.equal(hopTimingDoubt({ use: "boil", minutes: 60 }, 60), null);
   assert.equal(hopTimingDoubt({ use: "whirlpool", minutes: 90 }, 60), null);
 });

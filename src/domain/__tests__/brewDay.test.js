@@ -20,6 +20,7 @@ import { fullKettleDeviations } from "../brewDay/deviations.js";
 import {
   asBrixReading,
   readingAsTaken,
+  withGravityScale,
   withReading,
 } from "../brewDay/instruments.js";
 import { brewPlan } from "../brewDay/plan.js";
@@ -139,6 +140,25 @@ test("switching to °Brix shows the same wort", () => {
   assert.equal(asBrixReading(null, 1.04).value, null);
 });
 
+test("°Brix survives a trip through SG, and an SG typed under °Brix stays that SG", () => {
+  const toSg = (value) =>
+    withGravityScale(
+      withReading(brewLog(), "preBoilSG", {
+        instrument: "refractometer",
+        value,
+        factor: 1.04,
+      }),
+      "preBoilSG",
+      null,
+    );
+  assert.equal(
+    readingAsTaken(withGravityScale(toSg(9.2), "preBoilSG", 1.04), "preBoilSG")
+      .value,
+    9.2,
+  );
+  assert.equal(toSg(1.035).preBoilSG, 1.035);
+});
+
 test("where the extract went", () => {
   const { fermenterPct, kettlePct, grainPct } = extractSplit(LOW_YIELD, plan);
   assertRoundsTo(fermenterPct, "68.4");
@@ -149,6 +169,7 @@ test("where the extract went", () => {
 test("readings that can't all be true are named, and calibrate nothing", () => {
   for (const [log, name] of [
     [readings(27, 1.05), "yieldAbove100"],
+    [readings(27, 1.039, 28, 1.038), "volumeGrew"],
     [readings(27, 0.995), "preBoilBelowWater"],
     [readings(27, 1.039, 23, 1.046, 24), "fermenterAboveKettle"],
     [readings(27, 1.035, 23, 1.046), "extractGained"],

@@ -61,6 +61,13 @@ test("bad numbers get a message that names the cause or the limit", () => {
     ["kg", "Informe um número", "", " ", ","],
     ["kg", "Número longo demais", "1".repeat(100000)],
     ["sg", "Use de 0.990 a 1.200", "1.3", "48", "10480", "12,5"],
+    [
+      "potentialPct",
+      "Isso está em SG: em porcentagem, digite 80,4",
+      "1.037",
+      "1,037",
+      "1037",
+    ],
     ["alphaPct", "Use de 0 a 30%", "31"],
     ["minutes", "Use um número inteiro", "7,5"],
     ["batchL", "O ponto deixa dúvida: digite 1200 ou 1,2", "1.200"],
@@ -98,6 +105,8 @@ test("any valid value reopens as text that reads back the same", () => {
     ),
   );
   forAll(anyValue, ([limit, value]) => {
+    const looksLikeGravity = limit.isPotential && value > 1 && value <= 1.046;
+    fc.pre(!looksLikeGravity);
     assert.deepEqual(parseNumber(formatTyped(value, limit), limit), { value });
   });
 });

@@ -92,8 +92,11 @@ test("the share of something with no potential moves nothing else", () => {
 });
 
 test("a weaker bag of hops", () => {
-  assert.equal(gramsKeepingIbu(C.hops[0], 8), 37.5);
-  assert.equal(gramsKeepingIbu(C.hops[0], 0), null);
+  const gramsFor = (changes) =>
+    gramsKeepingIbu(C.hops[0], { ...C.hops[0], ...changes });
+  assert.equal(gramsFor({ alphaPct: 8 }), 37.5);
+  assert.equal(gramsFor({ alphaPct: 8, form: "leaf" }), 41.7);
+  assert.equal(gramsFor({ alphaPct: 0 }), null);
 });
 
 test("scaling C to 40 L doubles everything, dry hops too", () => {

@@ -1,6 +1,7 @@
 import { DECIMALS } from "../../utils/format.js";
 import { roundTo } from "../../utils/rounding.js";
 import { sharePct } from "../recipeFigures.js";
+import { totalDone } from "./corrections.js";
 import { exceedsGrain } from "./plan.js";
 import { brewResults, measuredExtract } from "./results.js";
 
@@ -36,6 +37,12 @@ export function contradictions(brewLog, plan) {
   const found = {
     yieldAbove100: exceedsGrain(mashYield.pct, plan),
     preBoilBelowWater: mashYield.reason === "negative",
+    volumeGrew:
+      plan.hasMash &&
+      plan.boilMin > 0 &&
+      litres !== null &&
+      brewLog.preBoilL !== null &&
+      shown(litres) > shown(brewLog.preBoilL + totalDone(brewLog, "waterL")),
     extractGained: gap > 0,
     extractLost: gap < 0,
     postBoilAboveGrain:

@@ -1,12 +1,13 @@
-import { LIMITS } from "../../constants/limits.js";
+import { LIMITS, optional } from "../../constants/limits.js";
 import { roundTo } from "../../utils/rounding.js";
 import { POINT_LITRES_PER_KG, pointsFromSg, sgFromPoints } from "../gravity.js";
+import { boiledOffL } from "../volumes.js";
 
 /** What a brewer can do to a wort, and how finely it is measured out. */
 export const CORRECTION_KINDS = {
-  extraMin: { limit: LIMITS.minutes, decimals: 0 },
-  sugarG: { limit: LIMITS.sugarG, decimals: 0 },
-  waterL: { limit: LIMITS.waterL, decimals: 1 },
+  extraMin: { limit: optional(LIMITS.minutes), decimals: 0 },
+  sugarG: { limit: optional(LIMITS.sugarG), decimals: 0 },
+  waterL: { limit: optional(LIMITS.waterL), decimals: 1 },
 };
 
 export const SUGAR_POINT_LITRES_PER_G = POINT_LITRES_PER_KG / 1000;
@@ -24,66 +25,82 @@ export function doneAt(brewLog, stage) {
 export const totalDone = (brewLog, kind) =>
   doneAt(brewLog, "preBoil")[kind] + doneAt(brewLog, "postBoil")[kind];
 
-const withStage = (brewLog, stage, changes) => ({
-  ...brewLog,
-  corrections: {
-    ...brewLog.corrections,
-    [stage]: { ...brewLog.corrections?.[stage], ...changes },
-  },
-});
-
-/** Sets the amount of a correction; null strikes it out. */
-export const withCorrection = (brewLog, stage, kind, amount) =>
-  withStage(brewLog, stage, { [kind]: amount });
+/** How far extra boiling and added water have moved the planned volumes. */
+export const volumeShiftL = (brewLog, plan) =>
+  totalDone(brewLog, "waterL") -
+  boiledOffL(plan.boilOffLph, totalDone(brewLog, "extraMin"));
 
 /**
- * An end-of-boil reading, with the sugar and water it already reflects. One
- * that hasn't changed since a remedy was followed predates that remedy.
+ * The end-of-boil readings, each with the sugar and water that it already
+ * reflects, and `carried` past the rest. A reading predates a remedy while it is
+ * nearer to what was read before than to what the remedy should give, so the
+ * results are the same whether or not the brewer measures again.
  */
-function takenWith(brewLog, field) {
-  const earlier = brewLog.corrections?.postBoil?.readBefore?.[field];
-  if (earlier && earlier.value === brewLog[field]) return earlier;
+function endOfBoil(brewLog) {
   const { sugarG, waterL } = doneAt(brewLog, "postBoil");
-  return { value: brewLog[field], sugarG, waterL };
+  const readBefore = brewLog.corrections?.postBoil?.readBefore;
+
+  function judge(field, carry) {
+    const value = brewLog[field];
+    const before = readBefore?.[field];
+    const current = { value, sugarG, waterL, carried: value };
+    if (value === null || !before?.value) return current;
+
+    const since = {
+      sugarG: Math.max(0, sugarG - before.sugarG),
+      waterL: Math.max(0, waterL - before.waterL),
+    };
+    const predates =
+      since.sugarG + since.waterL > 0 &&
+      Math.abs(value - before.value) <
+        Math.abs(value - carry(before.value, since));
+    return predates
+      ? { ...before, value, carried: carry(value, since) }
+      : current;
+  }
+
+  const postBoilL = judge(
+    "postBoilL",
+    (litres, since) => litres + since.waterL,
+  );
+  const postBoilSG = judge("postBoilSG", (sg, since) => {
+    const finalL =
+      postBoilL.carried ?? readBefore.postBoilL.value + since.waterL;
+    const pointLitres =
+      pointsFromSg(sg) * (finalL - since.waterL) +
+      since.sugarG * SUGAR_POINT_LITRES_PER_G;
+    return sgFromPoints(pointLitres / finalL);
+  });
+  return { postBoilL, postBoilSG };
+}
+
+/** The wort that goes to the transfer: `{ litres, sg }`, each null if unread. */
+export function wortAtTransfer(brewLog) {
+  const { postBoilL, postBoilSG } = endOfBoil(brewLog);
+  return { litres: postBoilL.carried, sg: postBoilSG.carried };
+}
+
+function withStage(brewLog, stage, amounts, isNewRemedy) {
+  const done = { ...brewLog.corrections?.[stage], ...amounts };
+  if (isNewRemedy && stage === "postBoil") {
+    done.readBefore = Object.fromEntries(
+      Object.entries(endOfBoil(brewLog)).map(
+        ([field, { carried, ...reading }]) => [field, reading],
+      ),
+    );
+  }
+  return { ...brewLog, corrections: { ...brewLog.corrections, [stage]: done } };
+}
+
+/** Sets the amount of a correction; null strikes it out. */
+export function withCorrection(brewLog, stage, kind, amount) {
+  const isNewRemedy = brewLog.corrections?.[stage]?.[kind] === undefined;
+  return withStage(brewLog, stage, { [kind]: amount }, isNewRemedy);
 }
 
 /** Records that a remedy was followed, on top of what was already done. */
 export function followRemedy(brewLog, stage, kind, amount) {
-  return withStage(brewLog, stage, {
-    // Only sheds the float noise of the sum.
-    [kind]: roundTo(doneAt(brewLog, stage)[kind] + amount, 9),
-    ...(stage === "postBoil" && {
-      readBefore: {
-        postBoilL: takenWith(brewLog, "postBoilL"),
-        postBoilSG: takenWith(brewLog, "postBoilSG"),
-      },
-    }),
-  });
-}
-
-/**
- * The wort that goes to the transfer: `{ litres, sg }`, each null if unread.
- * Readings that predate a remedy are carried past it, so the results are the
- * same whether or not the brewer measures again.
- */
-export function wortAtTransfer(brewLog, plan) {
-  const done = doneAt(brewLog, "postBoil");
-  const since = (field, kind) =>
-    Math.max(0, done[kind] - takenWith(brewLog, field)[kind]);
-
-  const litres =
-    brewLog.postBoilL === null
-      ? null
-      : brewLog.postBoilL + since("postBoilL", "waterL");
-  const waterL = since("postBoilSG", "waterL");
-  const sugarG = since("postBoilSG", "sugarG");
-  if (brewLog.postBoilSG === null || waterL + sugarG === 0) {
-    return { litres, sg: brewLog.postBoilSG };
-  }
-
-  const finalL = litres ?? plan.readings.postBoilL + waterL;
-  const pointLitres =
-    pointsFromSg(brewLog.postBoilSG) * (finalL - waterL) +
-    sugarG * SUGAR_POINT_LITRES_PER_G;
-  return { litres, sg: sgFromPoints(pointLitres / finalL) };
+  // Only sheds the float noise of the sum.
+  const total = roundTo(doneAt(brewLog, stage)[kind] + amount, 9);
+  return withStage(brewLog, stage, { [kind]: total }, true);
 }

@@ -1,4 +1,4 @@
-import { LIMITS } from "../../constants/limits.js";
+import { LIMITS, isWithin } from "../../constants/limits.js";
 import { DECIMALS } from "../../utils/format.js";
 import { clamp, roundTo } from "../../utils/rounding.js";
 import { platoFromSg, sgFromPlato } from "../gravity.js";
@@ -54,10 +54,14 @@ export function asBrixReading(sg, factor) {
   return { instrument: "refractometer", value, factor };
 }
 
-const asSgReading = (sg) => ({
-  instrument: "plain",
-  value: sg && roundTo(sg, DECIMALS.gravity),
-});
+// One more decimal than shown, so that switching back gives the same °Brix.
+function asSgReading(sg, typed) {
+  const wasSgAllAlong = typed !== null && isWithin(typed, LIMITS.sg);
+  return {
+    instrument: "plain",
+    value: wasSgAllAlong ? typed : sg && roundTo(sg, DECIMALS.gravity + 1),
+  };
+}
 
 /**
  * Converts a wort gravity to °Brix at this factor, or with null back to SG. The
@@ -73,7 +77,7 @@ export const withGravityScale = (brewLog, field, brixFactor) =>
         each,
         brixFactor
           ? asBrixReading(log[each], brixFactor)
-          : asSgReading(log[each]),
+          : asSgReading(log[each], readingAsTaken(log, each).value),
       ),
     brewLog,
   );

@@ -9,7 +9,12 @@ import {
   totalDone,
   wortAtTransfer,
 } from "./corrections.js";
-import { gravityOffPlanPct, isWithinAPoint } from "./deviations.js";
+import {
+  gravityOffPlanPct,
+  isExtractInEarly,
+  isWithinAPoint,
+  offPlanPct,
+} from "./deviations.js";
 
 // Past these a remedy would spoil the beer.
 const MAX_EXTRA_BOIL_MIN = 60;
@@ -50,20 +55,24 @@ function remediesFor({ pointLitres, litres }, canBoil, brewLog, plan) {
   return remedies;
 }
 
-// No advice from a reading that the grain can't have given, nor for a gap that
-// was already closed after the boil.
-function isOpenToRemedy(stage, brewLog, plan) {
-  const found = contradictions(brewLog, plan);
-  if (stage === "postBoil") return !found.includes("postBoilAboveGrain");
-  const { sugarG, waterL } = doneAt(brewLog, "postBoil");
-  return !found.includes("yieldAbove100") && sugarG + waterL === 0;
-}
+// No advice is drawn from a reading that one of these puts in doubt.
+const DOUBTS = {
+  preBoil: ["yieldAbove100"],
+  postBoil: [
+    "extractGained",
+    "extractLost",
+    "postBoilAboveGrain",
+    "postBoilBelowSugar",
+  ],
+};
 
 function outlook(wort, stage, brewLog, plan) {
   const points = wort.pointLitres / wort.litres;
   const isOnTarget = isWithinAPoint(points, plan.targetPoints);
   const isLow = !isOnTarget && points < plan.targetPoints;
-  const isOpen = !isOnTarget && isOpenToRemedy(stage, brewLog, plan);
+  const isOpen =
+    !isOnTarget &&
+    !contradictions(brewLog, plan).some((name) => DOUBTS[stage].includes(name));
   const remedies = isOpen
     ? remediesFor(wort, stage === "preBoil", brewLog, plan)
     : [];
@@ -74,10 +83,13 @@ function outlook(wort, stage, brewLog, plan) {
     og: sgFromPoints(points + plan.fermenterPoints),
     litres: wort.litres,
     isOnTarget,
+    // The next stage has been read, so it is too late to follow a remedy.
+    isPast: brewLog[stage === "preBoil" ? "postBoilSG" : "measuredFG"] !== null,
     isBeyondRemedy: isOpen && isLow && remedies.length === 0,
     // The brew went as planned, and falls short only by the sugar in the losses.
     isLowFromLosses:
       isLow &&
+      offPlanPct(wort.litres, plan.readings.postBoilL) === null &&
       (points >= plan.onPlanPoints ||
         isWithinAPoint(points, plan.onPlanPoints)),
     remedies: remedies
@@ -98,28 +110,34 @@ function outlook(wort, stage, brewLog, plan) {
 
 /** Where the full kettle is heading, with what was done since, and how to hit the target. */
 export function preBoilOutlook(brewLog, plan) {
-  // With no grain the kettle holds water; any gravity is extract that went in
-  // early, and must not count twice.
-  const sg = plan.preBoilPoints > 0 ? brewLog.preBoilSG : 1;
-  if (brewLog.preBoilL === null || sg === null || plan.targetPoints === 0)
+  const { preBoilL, preBoilSG } = brewLog;
+  // Extract that is already in must not count twice, and plain water needs no reading.
+  const assumesPlan =
+    isExtractInEarly(brewLog, plan) || plan.preBoilPoints === 0;
+  if (
+    preBoilL === null ||
+    (preBoilSG === null && !assumesPlan) ||
+    plan.targetPoints === 0
+  )
     return null;
+  const grainPoints = assumesPlan
+    ? plan.preBoilPoints
+    : pointsFromSg(preBoilSG);
 
   const { extraMin, sugarG, waterL } = doneAt(brewLog, "preBoil");
   const litres =
-    brewLog.preBoilL +
-    waterL -
-    boiledOffL(plan.boilOffLph, plan.boilMin + extraMin);
+    preBoilL + waterL - boiledOffL(plan.boilOffLph, plan.boilMin + extraMin);
   const pointLitres =
-    pointsFromSg(sg) * brewLog.preBoilL +
+    grainPoints * preBoilL +
     plan.kettlePointLitres +
     sugarG * SUGAR_POINT_LITRES_PER_G;
   if (litres <= 0 || pointLitres < 0) return null;
   return outlook({ pointLitres, litres }, "preBoil", brewLog, plan);
 }
 
-/** The same after the boil. It is off plan only past the 5% tolerance. */
+/** The same after the boil. `offPlanPct` is set only past the 5% tolerance. */
 export function postBoilOutlook(brewLog, plan) {
-  const { litres, sg } = wortAtTransfer(brewLog, plan);
+  const { litres, sg } = wortAtTransfer(brewLog);
   if (!litres || sg === null || plan.targetPoints === 0) return null;
 
   const points = pointsFromSg(sg);
@@ -132,6 +150,8 @@ export function postBoilOutlook(brewLog, plan) {
       brewLog,
       plan,
     ),
-    isOffPlan: gravityOffPlanPct(points, nearestPlanned) !== null,
+    offPlanPct: gravityOffPlanPct(points, nearestPlanned),
   };
 }
+
+export const OUTLOOKS = { preBoil: preBoilOutlook, postBoil: postBoilOutlook };

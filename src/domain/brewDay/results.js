@@ -1,10 +1,10 @@
 import { abvPct } from "../fermentation.js";
 import { pointsFromSg } from "../gravity.js";
 import { sharePct } from "../recipeFigures.js";
-import { boiledOffL } from "../volumes.js";
 import {
   SUGAR_POINT_LITRES_PER_G,
   totalDone,
+  volumeShiftL,
   wortAtTransfer,
 } from "./corrections.js";
 
@@ -14,15 +14,12 @@ import {
  */
 export function measuredExtract(brewLog, plan) {
   const { preBoilL, preBoilSG } = brewLog;
-  const transfer = wortAtTransfer(brewLog, plan);
+  const transfer = wortAtTransfer(brewLog);
   const addedPointLitres =
     plan.kettlePointLitres +
     totalDone(brewLog, "sugarG") * SUGAR_POINT_LITRES_PER_G;
   const postBoilL =
-    transfer.litres ??
-    plan.readings.postBoilL +
-      totalDone(brewLog, "waterL") -
-      boiledOffL(plan.boilOffLph, totalDone(brewLog, "extraMin"));
+    transfer.litres ?? plan.readings.postBoilL + volumeShiftL(brewLog, plan);
   const netPoints =
     transfer.sg === null || postBoilL <= 0
       ? null

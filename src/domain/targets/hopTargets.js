@@ -1,6 +1,6 @@
 import { LIMITS, isWithin } from "../../constants/limits.js";
 import { roundTo } from "../../utils/rounding.js";
-import { bitteringHops, isKettleHop } from "../bitterness.js";
+import { bitteringHops, hopIbu, isKettleHop } from "../bitterness.js";
 import { recipeFigures } from "../recipeFigures.js";
 import { HOP_AMOUNTS, amountLine, refuse, solveAlong } from "./line.js";
 
@@ -28,11 +28,12 @@ export function solveIbu(recipe, equipment, ibu, scope) {
     : solution;
 }
 
-/** The grams that give the same IBU at another alpha; null if none can. */
-export function gramsKeepingIbu({ grams, alphaPct }, newAlphaPct) {
-  const newGrams = roundTo(
-    (grams * alphaPct) / newAlphaPct,
+/** The grams at which the `edited` hop gives the IBU of the `saved` one; null if none can. */
+export function gramsKeepingIbu(saved, edited) {
+  // The wort and the batch are the same for both, and cancel out.
+  const grams = roundTo(
+    hopIbu(saved, 1, 1) / hopIbu({ ...edited, grams: 1 }, 1, 1),
     HOP_AMOUNTS.decimals,
   );
-  return isWithin(newGrams, LIMITS.grams) ? newGrams : null;
+  return isWithin(grams, LIMITS.grams) ? grams : null;
 }

@@ -39,9 +39,9 @@ function KettleStage({ stage, title, help, children }) {
         <VolumeReading field={`${stage}L`} />
         <GravityReading field={`${stage}SG`} />
       </Columns>
-      <CorrectionsDone stage={stage} />
       <Contradictions stage={stage} />
       <Outlook stage={stage} />
+      <CorrectionsDone stage={stage} />
       {children}
     </Stage>
   );

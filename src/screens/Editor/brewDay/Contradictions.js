@@ -8,7 +8,7 @@ const MESSAGES = {
   preBoil: {
     yieldAbove100: [
       "Rendimento acima de 100%.",
-      "O malte não tem tanto extrato. Misture bem o mosto e confira a leitura.",
+      "O malte não tem tanto extrato. Confira a leitura, com o mosto bem misturado e ainda sem açúcares.",
     ],
     preBoilBelowWater: [
       "Densidade abaixo da água.",
@@ -16,6 +16,10 @@ const MESSAGES = {
     ],
   },
   postBoil: {
+    volumeGrew: [
+      "O volume aumentou na fervura.",
+      "Confira os dois volumes, ou registre a água que você juntou.",
+    ],
     extractGained: [
       "O extrato aumentou na fervura.",
       "Ferver não cria açúcar: confira as leituras de antes e de depois.",

@@ -24,7 +24,7 @@ const STAGES = {
     const outlook = postBoilOutlook(brewLog, plan);
     return {
       outlook,
-      alarm: outlook?.isOffPlan ? "Densidade a mais de 5% do previsto." : "",
+      alarm: deviationsText({ gravityPct: outlook?.offPlanPct }),
       alarmTestID: "end-of-boil-hint",
     };
   },
@@ -75,14 +75,16 @@ export default function Outlook({ stage }) {
       title={alarm}
       text={outlook && outlookText(outlook, plan, targetOg)}
     >
-      {outlook?.remedies.map((remedy, index) => (
-        <Remedy
-          key={remedy.kind}
-          stage={stage}
-          remedy={remedy}
-          isAlternative={index > 0}
-        />
-      ))}
+      {outlook &&
+        !outlook.isPast &&
+        outlook.remedies.map((remedy, index) => (
+          <Remedy
+            key={remedy.kind}
+            stage={stage}
+            remedy={remedy}
+            isAlternative={index > 0}
+          />
+        ))}
     </Notice>
   );
 }

@@ -3,6 +3,10 @@ import { useShallow } from "zustand/react/shallow";
 import LiveNumberField from "../../../components/LiveNumberField.js";
 import { LIMITS, optional } from "../../../constants/limits.js";
 import {
+  volumeShiftL,
+  wortAtTransfer,
+} from "../../../domain/brewDay/corrections.js";
+import {
   HYDROMETER_CALIBRATION_C,
   asBrixReading,
   readingAsTaken,
@@ -23,19 +27,34 @@ import { selectBrewLog, useEditLog } from "./useBrewLog.js";
 
 const LITRES = optional(LIMITS.measuredL);
 const SG = optional(LIMITS.sg);
+const WORT_SG = { ...SG, alternative: "ou troque para °Brix" };
 const BRIX = optional(LIMITS.brix);
 const SAMPLE_TEMP = optional(LIMITS.sampleTempC);
+
+function selectPlanned(state, field) {
+  const plan = selectPlan(state);
+  if (field === "measuredFG") return selectFigures(state).fg;
+  if (!plan) return null;
+  const isShifted = field === "postBoilL" || field === "fermenterL";
+  return isShifted
+    ? plan.readings[field] + volumeShiftL(selectBrewLog(state), plan)
+    : plan.readings[field];
+}
+
+// What an end-of-boil reading counts as, if it predates a remedy.
+function selectCarried(state, field) {
+  const brewLog = selectBrewLog(state);
+  const { litres, sg } = wortAtTransfer(brewLog);
+  const carried = { postBoilL: litres, postBoilSG: sg }[field];
+  return carried !== brewLog[field] && carried;
+}
 
 function useReading(field) {
   const taken = useEditor(
     useShallow((state) => readingAsTaken(selectBrewLog(state), field)),
   );
   const corrected = useEditor((state) => selectBrewLog(state)[field]);
-  const planned = useEditor((state) =>
-    field === "measuredFG"
-      ? selectFigures(state).fg
-      : selectPlan(state)?.readings[field],
-  );
+  const planned = useEditor((state) => selectPlanned(state, field));
   const editLog = useEditLog();
 
   const setter = (key) => (value, gesture) =>
@@ -48,12 +67,17 @@ function useReading(field) {
 
 function ReadingField({ reading, format, plannedNote = "", ...props }) {
   const { field, taken, corrected, planned, setter } = reading;
-  const isCorrected = taken.instrument !== "plain" && corrected !== null;
+  const carried = useEditor((state) => selectCarried(state, field));
+  const lines = [
+    corrected !== taken.value && `corrigido ${format(corrected)}`,
+    carried && `após a adição ${format(carried)}`,
+    `previsto ${format(planned)}${plannedNote}`,
+  ];
   return (
     <LiveNumberField
       {...props}
       aria-label={READING_NAMES[field]}
-      help={`${isCorrected ? `corrigido ${format(corrected)}\n` : ""}previsto ${format(planned)}${plannedNote}`}
+      help={lines.filter(Boolean).join("\n")}
       value={taken.value}
       onChange={setter("value")}
     />
@@ -70,7 +94,7 @@ export function VolumeReading({ field }) {
         limit={LITRES}
         format={formatLitres}
       />
-      <HeatCheck field={field} label="Lido quente" instrument="hotVolume" />
+      <HeatCheck field={field} label="Medido a quente" instrument="hotVolume" />
     </View>
   );
 }
@@ -92,7 +116,7 @@ export function GravityReading({ field }) {
       <ReadingField
         reading={reading}
         label="Densidade"
-        limit={isBrix ? BRIX : SG}
+        limit={isBrix ? BRIX : WORT_SG}
         format={formatGravity}
         plannedNote={
           isBrix && planned

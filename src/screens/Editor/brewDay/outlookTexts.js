@@ -10,7 +10,7 @@ const gapText = (what, pct) =>
 
 const sentences = (...parts) => parts.filter(Boolean).join(" ");
 
-export const deviationsText = ({ volumePct, gravityPct }) =>
+export const deviationsText = ({ volumePct = null, gravityPct = null }) =>
   sentences(gapText("Volume", volumePct), gapText("Densidade", gravityPct));
 
 export function outlookText(outlook, plan, targetOg) {
@@ -24,21 +24,45 @@ export function outlookText(outlook, plan, targetOg) {
     plan.fermenterPoints > 0 &&
       `Na panela são ${formatGravity(sg)}; o resto entra no fermentador.`,
     isLowFromLosses &&
-      "Tudo saiu como previsto: a diferença é o açúcar ou o extrato que fica nas perdas.",
+      "A diferença vem do açúcar ou do extrato que fica nas perdas.",
     isBeyondRemedy &&
       "Corrigir tudo pediria fervura ou açúcar demais; é melhor aceitar uma cerveja mais leve.",
+    outlook.isPast && pastRemediesText(outlook.remedies),
   );
 }
 
 const REMEDIES = {
-  extraMin: (minutes, ending) => [
-    `Ferva mais ${minutes} min`,
-    `Antes de pôr os lúpulos. ${ending}`,
-  ],
-  sugarG: (grams, ending) => [`Junte ${grams} g de açúcar`, ending],
-  waterL: (litres, ending) => [`Junte ${formatLitres(litres)} de água`, ending],
+  extraMin: {
+    verb: "Ferva",
+    what: (minutes) => `mais ${minutes} min`,
+    how: "Antes de pôr os lúpulos.",
+  },
+  sugarG: {
+    verb: "Junte",
+    what: (grams) => `${grams} g de açúcar`,
+    how: "Dissolvido e fervido.",
+  },
+  waterL: {
+    verb: "Junte",
+    what: (litres) => `${formatLitres(litres)} de água`,
+    how: "Fervida e sem cloro.",
+  },
 };
 
-/** What to do, and a line on how it ends. */
-export const remedyTexts = ({ kind, measuredOut, finalL }) =>
-  REMEDIES[kind](measuredOut, `Termina com ${formatLitres(finalL)}.`);
+/** What to do, and a line on how it is done and ends. */
+export function remedyTexts({ kind, measuredOut, finalL }) {
+  const { verb, what, how } = REMEDIES[kind];
+  return [
+    `${verb} ${what(measuredOut)}`,
+    `${how} Termina com ${formatLitres(finalL)}.`,
+  ];
+}
+
+function pastRemediesText(remedies) {
+  const options = remedies.map(
+    ({ kind, measuredOut }) =>
+      REMEDIES[kind].what(measuredOut) +
+      (kind === "extraMin" ? " de fervura" : ""),
+  );
+  return options.length > 0 && `A correção teria sido ${options.join(" ou ")}.`;
+}

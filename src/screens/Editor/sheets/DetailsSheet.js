@@ -12,7 +12,11 @@ import {
   recipeSchema,
   toDraft,
 } from "../../../domain/formSchemas.js";
-import { TYPICAL_EQUIPMENT, findById } from "../../../domain/records.js";
+import {
+  TYPICAL_EQUIPMENT,
+  findById,
+  hasReadings,
+} from "../../../domain/records.js";
 import { weighable } from "../../../domain/targets/amounts.js";
 import { scaleRecipe } from "../../../domain/targets/scaling.js";
 import { useRecipeForm } from "../../../hooks/useRecipeForm.js";
@@ -98,6 +102,9 @@ function PreviewedBatchFields({ form }) {
       <ProfileFitNotice
         plan={draft && brewPlan(draft.recipe, draft.equipment)}
       />
+      {isScaled && hasReadings(recipe.brewLog) && (
+        <Notice text="As leituras da brassagem são do lote anterior. Para manter os resultados delas, escale uma cópia da receita." />
+      )}
       <ManualFgOffer />
       {isScaled && (
         <AmountChanges

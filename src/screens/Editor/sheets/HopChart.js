@@ -33,7 +33,7 @@ export default function HopChart({ hopId }) {
     `M${values.map((value, step) => `${((100 * step) / (values.length - 1)).toFixed(1)} ${(100 - heightPct(value)).toFixed(1)}`).join("L")}`;
 
   const own = `${formatNumber(ibu)} IBU a ${formatTyped(hopTempC(hop))} °C`;
-  const boiling = `${formatNumber(boilingIbu)} na fervura`;
+  const boiling = `${formatNumber(boilingIbu)} IBU na fervura`;
   const comparison = isFlameOff(hop) ? `, contra ${boiling}` : "";
 
   return (
@@ -52,7 +52,7 @@ export default function HopChart({ hopId }) {
             size="detail"
             tone="quiet"
             tabular
-          >{`- - ${boiling}`}</AppText>
+          >{`tracejado: ${boiling}`}</AppText>
         )}
       </Row>
       <View style={styles.plot}>

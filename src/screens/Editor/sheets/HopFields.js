@@ -4,16 +4,17 @@ import FormField from "../../../components/FormField.js";
 import FormPills from "../../../components/FormPills.js";
 import TextAction from "../../../components/TextAction.js";
 import { HOP_FORMS, HOP_USES } from "../../../constants/labels.js";
-import { LIMITS } from "../../../constants/limits.js";
 import {
   ASSUMED_STAND_C,
   isFlameOff,
   isKettleHop,
 } from "../../../domain/bitterness.js";
 import { TYPICAL_HOP_MINUTES } from "../../../domain/ingredients.js";
-import { parseNumber } from "../../../domain/parseNumber.js";
+import { findById } from "../../../domain/records.js";
 import { gramsKeepingIbu } from "../../../domain/targets/hopTargets.js";
+import { selectPreview } from "../../../stores/editorSelectors.js";
 import { formatTyped } from "../../../utils/format.js";
+import { useEditor } from "../session.js";
 import HopChart from "./HopChart.js";
 
 const USE_HELP = {
@@ -25,17 +26,15 @@ const USE_HELP = {
 
 /** For a new bag with another alpha: the grams that give the IBU of the saved hop. */
 function KeepIbuOffer({ form, saved }) {
-  const [gramsText, alphaText] = useWatch({
-    control: form.control,
-    name: ["grams", "alphaPct"],
+  const offered = useEditor((state) => {
+    const edited =
+      findById(selectPreview(state).recipe.hops, saved.id) ?? saved;
+    const grams = gramsKeepingIbu(saved, edited);
+    return edited.alphaPct === saved.alphaPct || grams === edited.grams
+      ? ""
+      : formatTyped(grams);
   });
-  const { value: alphaPct = saved.alphaPct } = parseNumber(
-    alphaText,
-    LIMITS.alphaPct,
-  );
-  const offered = formatTyped(gramsKeepingIbu(saved, alphaPct));
-  if (alphaPct === saved.alphaPct || offered === "" || offered === gramsText)
-    return null;
+  if (offered === "") return null;
   return (
     <TextAction
       label={`Usar ${offered} g para manter o IBU`}

@@ -15,6 +15,8 @@ import IngredientLine from "./IngredientLine.js";
 
 const DOUBTS = {
   longerThanBoil: (boilMin) => `Tempo maior que a fervura, de ${boilMin} min.`,
+  neverStands: () =>
+    "Com 0 min não há amargor. Informe o tempo no mosto quente.",
   neverBoils: () =>
     "Com 0 min não há amargor. Para o fogo apagado, use “Tardia”.",
 };

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { FlatList, StyleSheet } from "react-native";
 import { useShallow } from "zustand/react/shallow";
 import AddButton from "../../../components/AddButton.js";
@@ -28,6 +28,17 @@ export default function IngredientList({
   const { openSheet } = useEditorActions();
   const [isRefusing, setIsRefusing] = useState(false);
 
+  const scroller = useRef(null);
+  const seenIds = useRef(new Set(ids));
+
+  // Once its row has been laid out, a new ingredient comes into view.
+  function revealNewest() {
+    const newest = ids[ids.length - 1];
+    if (!seenIds.current.has(newest))
+      scroller.current?.getScrollResponder().scrollToEnd({ animated: false });
+    seenIds.current.add(newest);
+  }
+
   const add = () =>
     ids.length < MAX_INGREDIENTS_PER_LIST
       ? openSheet({ type: "ingredient", kind })
@@ -40,6 +51,8 @@ export default function IngredientList({
       ) : (
         <FieldScroll
           as={FlatList}
+          ref={scroller}
+          onContentSizeChange={revealNewest}
           data={ids}
           keyExtractor={String}
           renderItem={renderLine}

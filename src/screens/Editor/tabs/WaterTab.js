@@ -59,6 +59,9 @@ export default function WaterTab() {
           </Card>
         ))}
       </Columns>
+      {plan?.targetPoints > 0 && !plan.hasMash && (
+        <Notice text="Nada vai à mostura: ponha toda a água direto na panela." />
+      )}
       {volumes && !volumes.hasSparge && (
         <Notice
           tone="amber"
