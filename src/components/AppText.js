@@ -1,8 +1,9 @@
+import { memo } from "react";
 import { StyleSheet, Text } from "react-native";
 import { colours, fonts, textSizes } from "../theme.js";
 
 /** All of the app's text: a `size` and a `tone` from the theme. */
-export default function AppText({
+function AppText({
   size = "body",
   tone = "text",
   strong,
@@ -24,6 +25,9 @@ export default function AppText({
     />
   );
 }
+
+// Memoised because most instances receive identical props on each keystroke.
+export default memo(AppText);
 
 const stylesFor = (values, styleOf) =>
   StyleSheet.create(

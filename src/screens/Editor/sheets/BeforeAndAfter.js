@@ -3,22 +3,14 @@ import { StyleSheet, View } from "react-native";
 import AppText from "../../../components/AppText.js";
 import { colours } from "../../../theme.js";
 
-const Before = memo(function Before({ name, before }) {
-  return (
-    <>
-      <AppText style={styles.label}>{name}</AppText>
-      <AppText tone="quiet" tabular>
-        {before}
-      </AppText>
-    </>
-  );
-});
-
 /** A value as it is, and as it would be if that differs. */
 function BeforeAndAfter({ name, before, after }) {
   return (
     <View accessible style={styles.line}>
-      <Before name={name} before={before} />
+      <AppText style={styles.label}>{name}</AppText>
+      <AppText tone="quiet" tabular>
+        {before}
+      </AppText>
       {after !== before && <AppText strong tabular>{`→ ${after}`}</AppText>}
     </View>
   );

@@ -3,12 +3,10 @@ import { StyleSheet, View, useWindowDimensions } from "react-native";
 import AppText from "../../../components/AppText.js";
 import FieldMessage from "../../../components/FieldMessage.js";
 import { FieldArea } from "../../../components/FieldScroll.js";
-import IconAction from "../../../components/IconAction.js";
 import NumberInput from "../../../components/NumberInput.js";
 import Tappable from "../../../components/Tappable.js";
 import { inputStyles } from "../../../components/TextField.js";
 import { LIMITS } from "../../../constants/limits.js";
-import { stepAmount } from "../../../domain/amountSteps.js";
 import { INGREDIENTS } from "../../../domain/ingredients.js";
 import { useLiveNumber } from "../../../hooks/useLiveNumber.js";
 import { usePatientError } from "../../../hooks/usePatientError.js";
@@ -16,6 +14,7 @@ import { colours, fonts, sizes } from "../../../theme.js";
 import { clamp } from "../../../utils/rounding.js";
 import { TRAITS_TEXT } from "../ingredientTexts.js";
 import { useEditorActions } from "../session.js";
+import StepButton from "./StepButton.js";
 
 const AMOUNT_LABELS = {
   fermentable: "Quilos de",
@@ -37,16 +36,6 @@ export default function IngredientLine({ kind, item, stripeHex, children }) {
   const { text, error, onChangeText, onBlur } = usePatientError(
     useLiveNumber(item[field], limit, setAmount),
     limit,
-  );
-
-  const stepper = (icon, verb, direction) => (
-    <IconAction
-      icon={icon}
-      label={`${verb} ${item.name}`}
-      size={20}
-      color={colours.control}
-      onPress={() => setAmount(stepAmount(item[field], direction, field))}
-    />
   );
 
   return (
@@ -73,7 +62,12 @@ export default function IngredientLine({ kind, item, stripeHex, children }) {
               error && inputStyles.invalid,
             ]}
           >
-            {stepper("minus", "Diminuir", -1)}
+            <StepButton
+              kind={kind}
+              id={item.id}
+              name={item.name}
+              direction={-1}
+            />
             <NumberInput
               testID={`${kind}-${field}`}
               aria-label={`${AMOUNT_LABELS[kind]} ${item.name}`}
@@ -94,7 +88,12 @@ export default function IngredientLine({ kind, item, stripeHex, children }) {
             <AppText size="detail" tone="quiet">
               {limit.unit}
             </AppText>
-            {stepper("plus", "Aumentar", 1)}
+            <StepButton
+              kind={kind}
+              id={item.id}
+              name={item.name}
+              direction={1}
+            />
           </View>
         </View>
         <View style={styles.message}>
