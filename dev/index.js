@@ -5,6 +5,7 @@ import { LogBox } from "react-native";
 import App from "../App.js";
 import { createMemoryCrashReporter } from "../test/standIns/memoryCrashReporter.js";
 import { createMemoryStorage } from "../test/standIns/memoryStorage.js";
+import "./preview.css";
 import { storedItems } from "./records.js";
 import { SAMPLES } from "./samples.js";
 

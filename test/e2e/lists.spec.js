@@ -140,3 +140,24 @@ test("a search that overtakes the list's layout events breaks nothing", async ({
   await page.waitForTimeout(1200);
   await expect(brewer.button(/^Mais opções/)).toHaveCount(1);
 });
+
+test("the recipe list preserves its scroll offset while the editor is open", async ({
+  brewer,
+  page,
+}) => {
+  const rowHeightPx = 66;
+  const recipes = Array.from({ length: 200 }, (_, index) => ({
+    ...B,
+    id: `recipe-${index}`,
+    name: `Lote ${index}`,
+  }));
+  await brewer.start({ recipes, equipment: [PROFILE] });
+  await brewer.text("Lote 3").hover();
+  await page.mouse.wheel(0, 100 * rowHeightPx);
+
+  await brewer.tapRow("Lote 103");
+  await brewer.tab("Lúpulos");
+  await brewer.tap("Voltar");
+
+  await expect(brewer.text("Lote 103")).toBeInViewport();
+});
