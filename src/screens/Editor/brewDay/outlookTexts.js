@@ -54,7 +54,7 @@ export function remedyTexts({ kind, measuredOut, finalL }) {
   const { verb, what, how } = REMEDIES[kind];
   return [
     `${verb} ${what(measuredOut)}`,
-    `${how} Termina com ${formatLitres(finalL)}.`,
+    `${how}\nTermina com ${formatLitres(finalL)}.`,
   ];
 }
 
