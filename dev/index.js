@@ -12,6 +12,10 @@ import { SAMPLES } from "./samples.js";
 // The popup menus listen for Android's back button wherever they run.
 LogBox.ignoreLogs(["BackHandler is not supported on web"]);
 
+// react-native-web does not implement TextInput's `setSelection(start, end)`.
+HTMLInputElement.prototype.setSelection =
+  HTMLInputElement.prototype.setSelectionRange;
+
 // "?samples" opens sample recipes in memory, leaving the browser's own untouched.
 const storage = new URLSearchParams(location.search).has("samples")
   ? createMemoryStorage(storedItems(SAMPLES))
